@@ -1,0 +1,48 @@
+import { useIsFocused } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useApp } from '../../context/AppContext';
+import type { MapCamera } from '../../hooks/map/useMapCamera';
+import type { MapScene, MapViewProps } from '../../ports/mapView';
+import { themed } from '../../styles/theme';
+
+const BARE_SCENE: MapScene = {
+  tiles: [],
+  overlay: null,
+  parcels: [],
+  highlights: [],
+  lines: [],
+  pin: null,
+  user: null,
+};
+
+interface Props extends Pick<MapViewProps, 'label' | 'onPan' | 'onPress' | 'onLongPress'> {
+  map: MapCamera;
+  scene: Partial<MapScene>;
+}
+
+export function MapCanvas({ map, scene, ...rest }: Props) {
+  const { MapView } = useApp();
+  const isFocused = useIsFocused();
+  return (
+    <View
+      testID={isFocused ? 'map' : undefined}
+      collapsable={false}
+      style={useStyles().canvas}
+      onLayout={event => map.measured(event.nativeEvent.layout)}
+    >
+      {map.initial && (
+        <MapView
+          ref={map.handle}
+          initialCamera={map.initial}
+          scene={{ ...BARE_SCENE, ...scene }}
+          onSettled={map.settled}
+          {...rest}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed(theme => ({
+  canvas: { position: 'absolute', inset: 0, backgroundColor: theme.outline },
+}));

@@ -1,0 +1,5 @@
+import { createContext, useContext } from 'react';
+
+export const ToastContext = createContext<(message: string) => void>(() => {});
+
+export const useToast = () => useContext(ToastContext);

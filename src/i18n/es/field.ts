@@ -1,0 +1,80 @@
+export const location = {
+  off: 'La ubicación está desactivada, pero el mapa sigue funcionando',
+  openSettings: 'Abrir ajustes',
+};
+
+export const field = {
+  title: 'Modo campo',
+  leave: 'Salir del modo campo',
+  follow: 'Seguirme',
+  compass: 'Brújula, rumbo {{degrees}} grados',
+  openSheet: 'Abre los datos de la parcela',
+  beside: 'Al lado · a {{distance}}',
+  under: 'Punto GPS: parcela {{parcel}}, {{label}}',
+  underUrban: 'Punto GPS: suelo urbano',
+  underNothing: 'Punto GPS: sin parcela conocida',
+  status: {
+    waiting: { title: 'Buscando tu posición…', text: 'Tarda menos a cielo abierto.' },
+    old: {
+      title: 'Sin señal GPS',
+      text: 'Tu última posición es demasiado antigua para saber qué pisas o para grabar.',
+    },
+    weak: {
+      title: 'Señal GPS débil',
+      text: 'Con un error de más de 50 m no se sabe qué pisas y no se graba nada.',
+    },
+    approximate: {
+      title: 'Solo ubicación aproximada',
+      text: 'Activa la ubicación precisa para Vereda. Hasta entonces no se graba nada.',
+    },
+    loading: { title: 'Cargando parcelas…', text: 'Pidiendo al Catastro el terreno que te rodea.' },
+    notDownloaded: {
+      title: 'Sin datos de parcelas',
+      text: 'Descarga este municipio para saber qué pisas sin cobertura.',
+    },
+  },
+  accuracy: 'Precisión',
+  speed: 'Velocidad',
+  elevation: 'Altitud',
+  gpsHeight: 'Altura GPS',
+  unknown: 'sin datos',
+  distance: 'Distancia',
+  duration: 'Duración',
+  start: 'Empezar a grabar',
+  pause: 'Pausar',
+  resume: 'Reanudar',
+  stop: 'Terminar',
+  recording: 'Grabando',
+  paused: 'En pausa',
+  backToField: 'Vuelve al modo campo',
+  foregroundOnly: 'La grabación se pausa al salir o bloquear el teléfono.',
+  recovered:
+    'Esta ruta se ha recuperado tras cerrarse la aplicación. Reanúdala, o termínala para guardarla.',
+  writeFailed:
+    'No se han podido guardar los últimos puntos. Libera espacio; Vereda sigue intentándolo.',
+  saveTitle: 'Guardar la ruta',
+  defaultName: 'Ruta del {{date}}',
+  saved: 'Ruta guardada',
+  discard: 'Descartar',
+  discardTitle: '¿Descartar esta ruta?',
+  discardText: 'La grabación se perderá para siempre.',
+};
+
+export const tracks = {
+  total_one: '{{count}} ruta · {{distance}}',
+  total_other: '{{count}} rutas · {{distance}}',
+  emptyTitle: 'Aún no has grabado ninguna ruta',
+  emptyText: 'Graba una ruta en el modo campo y verás qué parte discurre por terreno público.',
+  record: 'Grabar una ruta',
+  loadFailed: 'No se han podido leer tus rutas',
+  showOnMap: 'Muestra la ruta en el mapa',
+  name: 'Nombre',
+  rename: 'Renombrar',
+  renameTitle: 'Renombrar la ruta',
+  emptyName: 'Ponle un nombre a la ruta',
+  longName: 'El nombre admite 60 caracteres como máximo',
+  deleteTitle: '¿Eliminar esta ruta?',
+  deleteText: '«{{name}}» se perderá para siempre.',
+  grounds: 'Discurre por o junto a',
+  noDistance: 'Esta ruta es demasiado corta para haber cruzado ningún terreno.',
+};

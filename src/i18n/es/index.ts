@@ -1,0 +1,9 @@
+import type { en } from '../en';
+import * as about from './about';
+import * as areas from './areas';
+import * as common from './common';
+import * as field from './field';
+import * as map from './map';
+import * as parcel from './parcel';
+
+export const es: typeof en = { ...about, ...areas, ...common, ...field, ...map, ...parcel };
