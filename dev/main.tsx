@@ -41,7 +41,7 @@ async function createPorts(): Promise<Ports> {
     compass: phone.compass,
     MapView: map.MapView,
   };
-  exposePreview(phone, map.onScreen, ports.databases);
+  exposePreview(phone, map.onScreen, ports);
   return ports;
 }
 

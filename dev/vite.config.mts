@@ -1,9 +1,11 @@
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
+import { require } from 'tsx/cjs/api';
 import { defineConfig, type Plugin } from 'vite';
-import { forwardToRealServices } from './server/live';
-import { servicesPlugin } from './server/plugin';
-import { startStandInServices } from './server/standInServices';
+
+// Through tsx, because the server shares the app's source, which is written for Metro.
+const { servicesPlugin }: typeof import('./server/plugin') = require('./server/plugin', import.meta
+  .url);
 
 // For the libraries' own browser builds. The app has no such files.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -26,13 +28,7 @@ const worklets = (): Plugin => ({
 
 export default defineConfig(({ command, mode }) => ({
   root: import.meta.dirname,
-  plugins: [
-    react(),
-    worklets(),
-    servicesPlugin(async () =>
-      mode === 'live' ? forwardToRealServices : startStandInServices(process.env.VEREDA_DATA),
-    ),
-  ],
+  plugins: [react(), worklets(), servicesPlugin(mode === 'live')],
   define: { global: 'globalThis', __DEV__: command === 'serve' },
   resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
   optimizeDeps: {

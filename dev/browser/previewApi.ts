@@ -1,13 +1,13 @@
 import type { Camera } from '../../src/lib/camera';
 import type { LatLon } from '../../src/lib/geo';
-import type { Databases } from '../../src/ports/database';
+import type { Ports } from '../../src/ports';
 import type { Conditions, SimulatedPhone } from '../phone/simulatedPhone';
 import type { MapOnScreen } from './MapLibreView';
 
 const createPreview = (
   phone: SimulatedPhone,
   onScreen: () => MapOnScreen | undefined,
-  databases: Databases,
+  ports: Ports,
 ) => ({
   async moveMap(camera: Omit<Camera, 'heading'>) {
     while (!onScreen()) {
@@ -38,7 +38,7 @@ const createPreview = (
   scene: () => onScreen()?.scene(),
   settled: () => onScreen()?.settled(),
   phone,
-  databases,
+  ports,
 });
 
 declare global {

@@ -1,9 +1,13 @@
 import type { Connect, Plugin } from 'vite';
-import { GATEWAY, type Serve } from './gateway';
+import { GATEWAY } from './gateway';
+import { forwardToRealServices } from './live';
+import { startStandInServices } from './standInServices';
 
-export function servicesPlugin(start: () => Promise<Serve>): Plugin {
+export function servicesPlugin(isLive: boolean): Plugin {
   async function attach({ middlewares }: { middlewares: Connect.Server }) {
-    const serve = await start();
+    const serve = isLive
+      ? forwardToRealServices
+      : await startStandInServices(process.env.VEREDA_DATA);
     middlewares.use(GATEWAY, async (request, response) => {
       try {
         const answer = await serve(new URL(`https:/${request.url}`), request.headers['user-agent']);

@@ -22,7 +22,7 @@ const DEGREE_PAIRS = [
 const METRES = '(\\d{1,3}(?:[., ]\\d{3}){1,2}|\\d+)(?:[.,](\\d+))?';
 const GRID_PAIR = `(?:E ?)?${METRES}(?: ?M)?(?: ?E)?${SEPARATOR}(?:N ?)?${METRES}(?: ?M)?(?: ?N)?`;
 // The letter is a latitude band: southern Spain lies in band S, which is still north.
-const UTM = new RegExp(`^(\\d{1,2})(?: ?[NRST])?${SEPARATOR}${GRID_PAIR}$`);
+const UTM = new RegExp(`^(\\d{1,2})(?: ?[C-X])?${SEPARATOR}${GRID_PAIR}$`);
 const UTM_WITHOUT_ZONE = new RegExp(
   `^(?=\\d{3}\\.?\\d{3}\\D.*\\d\\.?\\d{3}\\.?\\d{3})${GRID_PAIR}$`,
 );

@@ -5,6 +5,8 @@ import { tidy } from './text';
 
 export const LONGEST_SEARCH = 200;
 
+const REFERENCE_LABEL = /^(REF(ERENCIA|ERENCE)?\.? ?(CAT(ASTRAL)?)?|RC)\b[.: ]+/;
+
 export type SearchFault = ReferenceFault | CoordinateFault | 'tooLong';
 
 export type SearchInput =
@@ -42,7 +44,7 @@ export function readSearchInput(typed: string): SearchInput {
   if (!name) {
     return { kind: 'empty' };
   }
-  const text = plainCapitals(name);
+  const text = plainCapitals(name).replace(REFERENCE_LABEL, '');
   const reference = text.replace(/[ -]|[.,;]$/g, '');
   const fault = findReferenceFault(reference);
 

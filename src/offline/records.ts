@@ -8,7 +8,7 @@ import type { Database } from '../ports/database';
 import { GEOMETRY_START, readOutline, writeOutline } from './geometryColumn';
 import { type BoundsColumns, boundsFrom, placeholders } from './sql';
 
-export const MOST_RECORDS = 500;
+const MOST_RECORDS = 500;
 
 export interface ParcelRecord extends ParcelDetails {
   reference: string;

@@ -49,7 +49,7 @@ export function Landscape({ height }: { height: number }) {
       />
       {OAKS.map(([x, y, scale]) => (
         <G key={x} transform={`translate(${x} ${y}) scale(${scale})`} fill={ink.tree}>
-          <Path d="M-1.500 0v-9h3v9zM-9-7a6 6 0 0 1-1-12a8 8 0 0 1 13-4a6 6 0 0 1 7 4a6 6 0 0 1-1 12z" />
+          <Path d="M-1.5 0v-9h3v9zM-9-7a6 6 0 0 1-1-12a8 8 0 0 1 13-4a6 6 0 0 1 7 4a6 6 0 0 1-1 12z" />
         </G>
       ))}
     </Svg>

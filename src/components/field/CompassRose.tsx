@@ -23,7 +23,7 @@ export function CompassRose({ heading }: { heading: StoreApi<number | null> }) {
       <View style={{ transform: [{ rotate: `${-degrees}deg` }] }}>
         <Svg width={44} height={44} viewBox="0 0 44 44">
           <Path
-            d="M19.500 10V4l5 6V4"
+            d="M19.5 10V4l5 6V4"
             stroke={text}
             strokeWidth={1.5}
             strokeLinejoin="round"
