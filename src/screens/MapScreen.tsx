@@ -65,6 +65,9 @@ export function MapScreen({ navigation, route }: TabProps<'Map'>) {
     Keyboard.dismiss();
     search.close();
     closeSheets();
+    if (locateMe.isOff) {
+      locateMe.dismiss();
+    }
   }
 
   function lookUp(point: LatLon) {
