@@ -82,6 +82,12 @@ body > div:not(:empty) {
   box-shadow: 0 1px 4px #0008;
 }
 
+/* Without a GPU, Chromium crops the wrong end of a canvas that something opaque half covers. */
+.maplibregl-canvas {
+  will-change: filter;
+  filter: opacity(0.999);
+}
+
 .maplibregl-marker {
   pointer-events: none;
 }

@@ -102,7 +102,8 @@ export function createSimulatedPhone(send: Send) {
     },
     isAwake: () => isAwake,
     isWatchingPosition: () => watchers.size > 0,
-    sendFix: (fix: Fix) => watchers.forEach(watcher => watcher.onFix(fix)),
+    sendFix: (fix: Fix) =>
+      conditions.getState().locationDenied || watchers.forEach(watcher => watcher.onFix(fix)),
     pressBack: () => [...backHandlers].at(-1)?.(),
   };
 }

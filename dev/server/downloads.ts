@@ -1,7 +1,7 @@
 import { officeOf } from '../../src/lib/provinces';
 import type { Land } from './land';
 
-type Listed = Land['municipalities'][number];
+type Listed = Pick<Land['municipalities'][number], 'code' | 'name' | 'updated' | 'bounds'>;
 
 const zipPath = ({ code, name }: Listed) =>
   `/INSPIRE/CadastralParcels/${officeOf(code)}/${code}-${name}/A.ES.SDGC.CP.${code}.zip`;
@@ -16,16 +16,17 @@ function writeEntry(municipality: Listed): string {
 </entry>`;
 }
 
+export function writeFeed(municipalities: Listed[]) {
+  const entries = municipalities.map(writeEntry).join('');
+  const feed = `<?xml version="1.0" encoding="ISO-8859-1"?><feed xmlns="http://www.w3.org/2005/Atom">${entries}</feed>`;
+  return new Uint8Array(Buffer.from(feed, 'latin1'));
+}
+
 /** Feeds are Latin-1 with raw spaces and http links; folders never have a doubled space. */
 export function answerDownloads({ pathname }: URL, { municipalities }: Land): Response {
   const office = /ES\.SDGC\.CP\.atom_(\d\d)\.xml$/.exec(pathname)?.[1];
   if (office) {
-    const entries = municipalities
-      .filter(({ code }) => officeOf(code) === office)
-      .map(writeEntry)
-      .join('');
-    const feed = `<?xml version="1.0" encoding="ISO-8859-1"?><feed xmlns="http://www.w3.org/2005/Atom">${entries}</feed>`;
-    return new Response(Buffer.from(feed, 'latin1'));
+    return new Response(writeFeed(municipalities.filter(({ code }) => officeOf(code) === office)));
   }
   const found = municipalities.find(
     municipality => encodeURI(zipPath(municipality).replace(/ +/g, ' ')) === pathname,

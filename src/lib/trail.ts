@@ -1,4 +1,4 @@
-import { type Position, toPosition } from './geo';
+import { type Bounds, boundsOf, type Position, toPosition } from './geo';
 import { simplifyLine } from './outline';
 import type { TrackPoint } from './track';
 
@@ -7,6 +7,8 @@ export interface TrailPiece {
   id: number;
   segment: number;
   line: Position[];
+  /** Set once the piece is finished. */
+  bounds?: Bounds;
 }
 
 const PIECE_POINTS = 200;
@@ -23,7 +25,11 @@ export function extendTrail(trail: TrailPiece[], points: TrackPoint[]): TrailPie
     }
     const joint = open?.segment === point.segment ? open.line.slice(-1) : [];
     if (open) {
-      finished.push({ ...open, line: simplifyLine(open.line, ABOUT_A_METRE) });
+      finished.push({
+        ...open,
+        line: simplifyLine(open.line, ABOUT_A_METRE),
+        bounds: boundsOf([open.line]),
+      });
     }
     open = { id: point.seq, segment: point.segment, line: [...joint, toPosition(point)] };
   }

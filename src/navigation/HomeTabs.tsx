@@ -62,7 +62,9 @@ export function HomeTabs() {
           fontSize: 11,
           lineHeight: 16,
           fontWeight: 'normal',
-          marginHorizontal: -4,
+          marginHorizontal: -5,
+          maxWidth: '115%',
+          letterSpacing: -0.2,
         },
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       })}

@@ -59,7 +59,7 @@ export function createTrackStore(database: Database) {
         ),
         [
           'UPDATE tracks SET state = ?, distance_m = ?, duration_s = ? WHERE id = ?',
-          [track.state, track.distanceM, Math.round(track.durationS), track.id],
+          [track.state, track.distanceM, Math.floor(track.durationS), track.id],
         ],
       ]),
 

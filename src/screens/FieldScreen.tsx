@@ -48,7 +48,7 @@ export function FieldScreen({ navigation }: StackProps<'Field'>) {
   const viewport = useSteadyViewport(map);
   const land = useLandLayers(viewport, null);
   const highlight = useHighlight(lookup, viewport);
-  const trail = useTrailLines();
+  const trail = useTrailLines(viewport);
   const lines = useMemo(() => [...highlight.lines, ...trail], [highlight, trail]);
 
   const [sheetHeight, setSheetHeight] = useState(0);

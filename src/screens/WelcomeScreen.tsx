@@ -13,7 +13,7 @@ export function WelcomeScreen() {
   const { t } = useTranslation();
   const { accent } = useTheme();
   const change = useChangeSettings();
-  const pictureHeight = useWindowDimensions().height * 0.22 + useSafeAreaInsets().top;
+  const pictureHeight = useWindowDimensions().height * 0.25 + useSafeAreaInsets().top;
   return (
     <>
       <ScrollView tabIndex={0}>

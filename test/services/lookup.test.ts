@@ -1,5 +1,6 @@
 import { rmSync } from 'node:fs';
 import { NO_DETAILS } from '../../src/lib/parcel';
+import { checkLetters } from '../../src/lib/reference';
 import { createRecordStore } from '../../src/offline/records';
 import { createFixedCadastre } from '../stand-ins/fixedCadastre';
 import { at, HOME, NEIGHBOUR, numbered, parcelOf, plot, ROAD } from '../support/land';
@@ -186,6 +187,20 @@ describe('the record cache', () => {
       landUse: { code: 'E-' },
     });
     expect((await world.tap(at(120, 100))).absence).toBe('notDownloaded');
+  });
+
+  test('never gives one unit’s address for another', async () => {
+    const world = await launchWorld();
+    const [first, second] = ['0001', '0002']
+      .map(unit => `000700100VK37F${unit}`)
+      .map(stem => stem + checkLetters(stem));
+    await world.ask({ reference: first });
+    world.set({ offline: true });
+    expect((await world.ask({ reference: first })).parcel.fullReference).toBe(first);
+    expect((await world.ask({ reference: second })).parcel).toMatchObject({
+      fullReference: null,
+      officialAddress: null,
+    });
   });
 
   test('forgets a stream’s record but not that it is a stream', async () => {

@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.s,
     minHeight: TOUCH,
+    minWidth: 112,
     paddingHorizontal: space.m,
     paddingVertical: space.half,
     borderRadius: radius.pill,

@@ -44,7 +44,14 @@ export function Callout({ tone, text, action, testID }: Props) {
 }
 
 const styles = StyleSheet.create({
-  box: { borderRadius: radius.input, paddingHorizontal: space.gutter },
-  text: { flex: 1, paddingVertical: 10 },
+  // Where the text would be squeezed, the action drops to a line of its own.
+  box: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    borderRadius: radius.input,
+    paddingHorizontal: space.gutter,
+  },
+  text: { flexGrow: 1, flexBasis: 150, paddingVertical: 10 },
   action: { minHeight: TOUCH, minWidth: TOUCH, alignItems: 'center', justifyContent: 'center' },
 });

@@ -27,7 +27,7 @@ export function Dialog({ title, text, children, onCancel }: Props) {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
-          <Panel floating style={styles.card}>
+          <Panel style={styles.card}>
             <Label variant="title" role="heading">
               {title}
             </Label>

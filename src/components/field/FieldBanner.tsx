@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { FieldStatus } from '../../hooks/field/useStanding';
 import { useFormat } from '../../hooks/useFormat';
 import { readRural } from '../../lib/reference';
@@ -11,6 +11,8 @@ import { Touchable } from '../common/Touchable';
 import { CLASS_ICONS } from '../parcel/ClassBadge';
 import { Headline, type HeadlineText } from '../parcel/Headline';
 
+const ROOMY_DP = 360;
+
 export function FieldBanner({
   status,
   onOpen,
@@ -20,6 +22,7 @@ export function FieldBanner({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isRoomy = useWindowDimensions().width >= ROOMY_DP;
 
   function nameUnder(under: Neighbour | null) {
     if (!under) {
@@ -46,6 +49,7 @@ export function FieldBanner({
               ...lead,
               above: t('field.beside', { distance: format.gap(distanceM) }),
               below: nameUnder(status.under),
+              spoken: t('field.besideSpoken', { label: lead.title }),
             }
           : { ...lead, below: rural ? t('parcel.numbers', { ...rural }) : reference };
       }
@@ -82,7 +86,7 @@ export function FieldBanner({
     styles.banner,
     { backgroundColor: CLASS_COLOURS[lead?.parcelClass ?? 'unknown'].deep },
   ];
-  const headline = <Headline {...describe()} ink={WHITE} />;
+  const headline = <Headline {...describe()} ink={WHITE} isLarge={isRoomy && !!lead} />;
   return lead ? (
     <Touchable
       testID="field-class"

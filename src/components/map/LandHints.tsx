@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import type { LandHint, LandLayers } from '../../hooks/map/useLandLayers';
-import { type Icon, InfoIcon, MapPinOffIcon, TriangleAlertIcon, ZoomInIcon } from '../common/icons';
+import { type Icon, MapPinOffIcon, TriangleAlertIcon, ZoomInIcon } from '../common/icons';
 import { StatusPill } from './StatusPill';
 
 const ICONS: Record<LandHint, Icon | null> = {
   zoomForParcels: ZoomInIcon,
   zoomForColours: ZoomInIcon,
   zoomForPrivate: ZoomInIcon,
-  zoomForTheRest: InfoIcon,
+  zoomForTheRest: ZoomInIcon,
   loadingColours: null,
   coloursFailed: TriangleAlertIcon,
   overlayFailed: TriangleAlertIcon,

@@ -12,6 +12,8 @@ export interface HeadlineText {
   above?: string;
   title: string;
   below?: string;
+  /** What a screen reader says, where the title alone would mislead. */
+  spoken?: string;
 }
 
 /** The answer at a glance, as the parcel sheet and the field banner both give it. */
@@ -20,9 +22,11 @@ export function Headline({
   above,
   title,
   below,
+  spoken,
   ink,
-}: HeadlineText & { ink: string }) {
-  useAnnouncement(above ? `${above.split(' · ')[0]}: ${title}` : title);
+  isLarge,
+}: HeadlineText & { ink: string; isLarge?: boolean }) {
+  useAnnouncement(spoken ?? title);
   return (
     <View style={[layout.wideRow, layout.fill]}>
       <View style={[styles.disc, { backgroundColor: withAlpha(ink, 0.16) }]}>
@@ -34,7 +38,7 @@ export function Headline({
             {above}
           </Label>
         )}
-        <Label variant="title" role="heading" colour={ink}>
+        <Label variant="title" role="heading" colour={ink} style={isLarge && styles.large}>
           {title}
         </Label>
         {below && (
@@ -48,5 +52,6 @@ export function Headline({
 }
 
 const styles = StyleSheet.create({
+  large: { fontSize: 25, lineHeight: 32 },
   disc: { width: 44, height: 44, borderRadius: 22, alignItems: 'center', justifyContent: 'center' },
 });

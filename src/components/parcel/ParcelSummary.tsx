@@ -36,7 +36,7 @@ export function ParcelSummary({ state, verdict, onAsk }: Props) {
       )}
       {verdict?.basis === 'recordOverNumber' && (
         <View style={[layout.row, styles.line]}>
-          <Label variant="small" quiet style={layout.shrink}>
+          <Label variant="small" quiet maxFontSizeMultiplier={1.2}>
             {t('parcel.facts.byNumber')}
           </Label>
           <ClassBadge ground={verdict.byNumber} size={22} />

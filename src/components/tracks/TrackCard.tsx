@@ -51,9 +51,7 @@ export const TrackCard = memo(
         >
           <TrackSketch lines={track.sketch} />
           <View style={styles.words}>
-            <Label variant="heading" numberOfLines={2}>
-              {name}
-            </Label>
+            <Label variant="heading">{name}</Label>
             <Label variant="small" quiet>
               {format.dateAndTime(track.startedAt)}
             </Label>

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '../../context/AppContext';
 import { degreesPerDp, type Viewport } from '../../lib/camera';
+import { overlaps } from '../../lib/geo';
 import { simplifyLine } from '../../lib/outline';
 import { joinBySegment, type Stretch, stretchesInView } from '../../lib/trackShape';
 import type { MapLine } from '../../ports/mapView';
@@ -12,15 +13,18 @@ const TRACK_DP = 5;
 /** Thin, so that the colour of the land shows on both sides. */
 const TRAIL_DP = 2;
 
-/** The recording so far. */
-export function useTrailLines(): MapLine[] {
+/** The part of the recording that is in view. */
+export function useTrailLines(viewport: Viewport | null): MapLine[] {
   const trail = useStore(useApp().recorder.store, state => state.trail);
   return useMemo(
     () =>
-      trail.flatMap(({ id, line }) =>
-        line.length > 1 ? casedLine(`trail ${id}`, line, MAP_INK.trail, TRAIL_DP, 2) : [],
-      ),
-    [trail],
+      trail
+        .filter(
+          ({ line, bounds }) =>
+            line.length > 1 && (!bounds || !viewport || overlaps(bounds, viewport.bounds)),
+        )
+        .flatMap(({ id, line }) => casedLine(`trail ${id}`, line, MAP_INK.trail, TRAIL_DP, 2)),
+    [trail, viewport],
   );
 }
 

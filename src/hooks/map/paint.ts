@@ -21,7 +21,7 @@ export function paintParcels(
   { colouring, baseLayer, boundaryOpacity }: ParcelPaint,
 ): MapShape[] {
   const boundary = withAlpha(BOUNDARY_COLOURS[baseLayer], boundaryOpacity);
-  const wash = baseLayer === 'ortho' ? 0.14 : 0.1;
+  const wash = baseLayer === 'ortho' ? 0.18 : 0.1;
 
   function paintFor(parcelClass: ParcelClass) {
     const colour = CLASS_COLOURS[parcelClass].map;

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { cameraFitting, cameraOn, type Frame, isUncovered, PARCEL_ZOOM } from '../../lib/camera';
+import { boundsAt, centreOf } from '../../lib/geo';
 import type { Question } from '../../services/parcels/lookup';
 import { useLatest } from '../useLatest';
 import type { ParcelLookup } from '../useParcelLookup';
@@ -26,8 +27,14 @@ export function useParcelInView(map: MapCamera, { state, point }: ParcelLookup, 
       map.goTo(whole);
     } else if (isCentring) {
       map.goTo(cameraOn(point, Math.max(POINT_ZOOM, map.camera.zoom), frame));
-    } else if (!isUncovered(point, map.camera, { ...frame, top: 0 })) {
-      map.goTo(cameraOn(point, map.camera.zoom, frame));
+    } else {
+      // A tap never changes the zoom: a parcel that fits is shown whole, any other where tapped.
+      const { zoom } = map.camera;
+      const shown = bounds && whole && whole.zoom >= zoom ? bounds : boundsAt(point);
+      const foot = { ...point, latitude: shown[1] };
+      if (!isUncovered(foot, map.camera, { ...frame, top: 0 })) {
+        map.goTo(cameraOn(centreOf(shown), zoom, frame));
+      }
     }
   });
   useEffect(reveal, [reveal, point, centring, frame.bottom]);

@@ -58,7 +58,7 @@ export const areas = {
   start: 'Download',
   overLimit: 'This imagery would take {{estimate}}, and the limit is {{limit}}.',
   lowStorage:
-    'Not enough storage: this imagery takes about {{estimate}} and needs {{needed}} free, but only {{free}} is.',
+    'Not enough storage: this imagery takes about {{estimate}} and needs {{needed}} free, but you have only {{free}}.',
   zoomFits: 'Zoom {{zoom}} would fit.',
   nothingFits: 'No imagery would fit: free some storage, or turn imagery off.',
 };

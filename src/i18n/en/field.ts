@@ -10,6 +10,7 @@ export const field = {
   compass: 'Compass, heading {{degrees}} degrees',
   openSheet: 'Opens the parcel’s details',
   beside: 'Beside · {{distance}} away',
+  besideSpoken: 'Beside: {{label}}',
   under: 'GPS point: parcel {{parcel}}, {{label}}',
   underUrban: 'GPS point: urban land',
   underNothing: 'GPS point: no known parcel',

@@ -7,7 +7,7 @@ export const map = {
   hints: {
     zoomForParcels: 'Zoom in to see parcels',
     zoomForColours: 'Zoom in to see class colours',
-    zoomForTheRest: 'Only land held on the phone is coloured',
+    zoomForTheRest: 'Zoom in to colour the rest',
     zoomForPrivate: 'Zoom in to see private plots',
     loadingColours: 'Loading class colours…',
     coloursFailed: 'Some colours failed to load',

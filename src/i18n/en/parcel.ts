@@ -56,7 +56,7 @@ export const parcel = {
   office: 'Cadastre office',
   centre: 'Centre map',
   download: 'Download this municipality',
-  disclaimer: 'For information only. It does not prove ownership or right of way.',
+  disclaimer: 'For information only: no proof of title or right of way.',
   failedTitle: 'The lookup failed',
   partlyFailed: 'The record could not be loaded.',
   absence: {

@@ -56,7 +56,7 @@ export const areas = {
   start: 'Descargar',
   overLimit: 'Esta ortofoto ocuparía {{estimate}} y el límite es de {{limit}}.',
   lowStorage:
-    'No hay espacio suficiente: esta ortofoto ocupa unos {{estimate}} y necesita {{needed}} libres, pero solo quedan {{free}}.',
+    'No hay espacio suficiente: esta ortofoto ocupa unos {{estimate}} y necesita {{needed}} libres, pero solo hay {{free}}.',
   zoomFits: 'Con zoom {{zoom}} sí cabría.',
   nothingFits: 'No cabe con ningún zoom: libera espacio o desactiva la fotografía aérea.',
 };

@@ -10,6 +10,7 @@ export const field = {
   compass: 'Brújula, rumbo {{degrees}} grados',
   openSheet: 'Abre los datos de la parcela',
   beside: 'Al lado · a {{distance}}',
+  besideSpoken: 'Al lado: {{label}}',
   under: 'Punto GPS: parcela {{parcel}}, {{label}}',
   underUrban: 'Punto GPS: suelo urbano',
   underNothing: 'Punto GPS: sin parcela conocida',

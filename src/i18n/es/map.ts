@@ -7,7 +7,7 @@ export const map = {
   hints: {
     zoomForParcels: 'Acércate para ver las parcelas',
     zoomForColours: 'Acércate para ver los colores',
-    zoomForTheRest: 'Solo se colorea el terreno descargado',
+    zoomForTheRest: 'Acércate para colorear el resto',
     zoomForPrivate: 'Acércate para ver las fincas privadas',
     loadingColours: 'Cargando los colores…',
     coloursFailed: 'Faltan colores por cargar',

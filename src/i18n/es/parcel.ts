@@ -56,7 +56,7 @@ export const parcel = {
   office: 'Sede del Catastro',
   centre: 'Centrar el mapa',
   download: 'Descargar este municipio',
-  disclaimer: 'Solo informativo. No acredita la titularidad ni el derecho de paso.',
+  disclaimer: 'Solo informativo: no acredita propiedad ni paso.',
   failedTitle: 'La consulta ha fallado',
   partlyFailed: 'No se ha podido cargar la ficha.',
   absence: {

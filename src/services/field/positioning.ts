@@ -65,7 +65,8 @@ export function createPositioning(locator: Locator, presence: Observable<Presenc
       if (store.getState().isOff) {
         stop();
       }
-      wasAsked ||= granted;
+      // Even after a refusal the watch is tried, to notice a change made in the system's settings.
+      wasAsked = true;
       store.setState({ isOff: !granted });
       adjust();
       return granted;

@@ -122,11 +122,12 @@ export function createHeldParcels({
       return downloaded.concat(withoutRepeats(others));
     },
 
-    /** All the pieces of one parcel, and where they came from. */
-    async find(reference: string) {
+    /** All the pieces of one parcel, and where they came from. `near` spares opening other areas. */
+    async find(reference: string, near?: Bounds) {
       const code = readRural(reference)?.municipalityCode;
       const likeliestFirst = areas
         .answering()
+        .filter(area => !near || overlaps(area.bounds, near))
         .sort((a, b) => Number(b.municipalityCode === code) - Number(a.municipalityCode === code));
       let unreadable: unknown;
       for (const area of likeliestFirst) {

@@ -1,11 +1,17 @@
-import type { LatLon } from '../../lib/geo';
+import { boundsAround, type LatLon } from '../../lib/geo';
 import { joinPieces, NO_DETAILS } from '../../lib/parcel';
 import { classByNumber, isPublic } from '../../lib/parcelClass';
-import { readRural } from '../../lib/reference';
+import { parcelPart, readRural } from '../../lib/reference';
 import type { ParcelRecord, RecordStore } from '../../offline/records';
 import type { Coverage } from './coverage';
 import type { HeldParcels } from './heldParcels';
 import { type Surroundings, surroundingsOf } from './surroundings';
+
+export interface Spot {
+  point: LatLon;
+  /** Public parcels this near are offered too. */
+  reachM: number;
+}
 
 export interface ParcelAnswer extends ParcelRecord {
   origin: 'online' | 'download' | 'cache';
@@ -35,7 +41,7 @@ export function createLocalAnswers({
   return {
     bare,
 
-    async around(point: LatLon, reachM: number): Promise<Surroundings> {
+    async around({ point, reachM }: Spot): Promise<Surroundings> {
       const surroundings = await surroundingsOf(held, point, reachM);
       const reference = surroundings.under ? undefined : (await records.covering(point))?.reference;
       return reference
@@ -46,8 +52,16 @@ export function createLocalAnswers({
         : surroundings;
     },
 
-    async about(reference: string): Promise<ParcelAnswer | null> {
-      const [record, found] = await Promise.all([records.find(reference), held.find(reference)]);
+    async about(asked: string, spot?: Spot): Promise<ParcelAnswer | null> {
+      const reference = parcelPart(asked);
+      const [cached, found] = await Promise.all([
+        records.find(reference),
+        held.find(reference, spot && boundsAround(spot.point, spot.reachM)),
+      ]);
+      // The cache may hold another flat in the same building.
+      const isOtherUnit = asked !== reference && asked !== cached?.fullReference;
+      const record =
+        cached && isOtherUnit ? { ...cached, fullReference: null, officialAddress: null } : cached;
       if (record) {
         // A full disk may cost the cache its order, but not the user their answer.
         records.markUsed(reference).catch(() => {});

@@ -8,14 +8,8 @@ import { joinPieces } from '../../lib/parcel';
 import { parcelPart } from '../../lib/reference';
 import type { CadastreClient } from '../../ports/cadastre';
 import type { Device } from '../../ports/device';
-import type { LocalAnswers, ParcelAnswer } from './localAnswers';
+import type { LocalAnswers, ParcelAnswer, Spot } from './localAnswers';
 import type { Neighbour } from './surroundings';
-
-export interface Spot {
-  point: LatLon;
-  /** Public parcels this near are offered too. */
-  reachM: number;
-}
 
 /** With both, the reference is looked up and the spot stays on the device. */
 export type Question = { spot: Spot; reference?: undefined } | { spot?: Spot; reference: string };
@@ -48,9 +42,9 @@ export function createLookup({ cadastre, device, local }: Dependencies) {
   let stopper = new AbortController();
 
   async function askDevice({ spot, reference }: Question, report: Report) {
-    const { under, nearby = [] } = spot ? await local.around(spot.point, spot.reachM) : {};
+    const { under, nearby = [] } = spot ? await local.around(spot) : {};
     const wanted = reference ?? under?.reference;
-    const parcel = wanted ? await local.about(parcelPart(wanted)) : null;
+    const parcel = wanted ? await local.about(wanted, spot) : null;
     report({ parcel, neighbours: under ? [under, ...nearby] : nearby });
     return parcel;
   }
@@ -65,7 +59,9 @@ export function createLookup({ cadastre, device, local }: Dependencies) {
     let parcel = held;
     async function learn(reference: string, news: Partial<ParcelAnswer>) {
       const known =
-        parcel?.reference === reference ? parcel : await local.about(reference).catch(() => null);
+        parcel?.reference === reference
+          ? parcel
+          : await local.about(reference, question.spot).catch(() => null);
       parcel = {
         ...(known ?? local.bare(reference)),
         ...news,
@@ -99,6 +95,7 @@ export function createLookup({ cadastre, device, local }: Dependencies) {
       await learn(reference, {
         ...details,
         officialAddress: details.officialAddress ?? parcel?.officialAddress ?? null,
+        landUse: details.landUse ?? (parcel ?? local.bare(reference)).landUse,
         areaM2: details.areaM2 ?? parcel?.areaM2 ?? null,
         municipalityCode: details.municipalityCode ?? parcel?.municipalityCode ?? null,
       });
