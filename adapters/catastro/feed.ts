@@ -25,7 +25,7 @@ export function readFeed(bytes: Uint8Array): Municipality[] {
   const xml = latin1(bytes);
   let entries: TNode[];
   try {
-    entries = findAll(parseXml(xml, { decodeEntities: true }), 'entry');
+    entries = findAll(parseXml(xml), 'entry');
   } catch {
     throw unexpectedBody(bytes);
   }

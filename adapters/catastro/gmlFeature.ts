@@ -4,10 +4,13 @@ import { boundsOf, centreOf, isInSpain, type LatLon, type Position } from '../..
 import type { Outline } from '../../src/lib/outline';
 import type { Parcel } from '../../src/lib/parcel';
 import { fromUtm } from '../../src/lib/utm';
-import { parseXml } from './xml';
+import { createStartTagPattern, parseFirstElement } from './xml';
 
 type Projection = (first: number, second: number) => LatLon;
 
+const REFERENCE_START_TAG = createStartTagPattern('nationalCadastralReference');
+const AREA_START_TAG = createStartTagPattern('areaValue');
+const GEOMETRY_START_TAG = createStartTagPattern('geometry');
 const PER_CENTIMETRE = 1e7;
 /** Wider than any municipality. One stray vertex must not flood the grid index. */
 const WIDEST_PARCEL_DEGREES = 1.5;
@@ -45,35 +48,27 @@ function readRing(posList: string, project: Projection): Position[] {
   return ring;
 }
 
-function readParcel(xml: string): Parcel {
-  const outline: Outline = [];
-  let reference = '';
-  let areaM2 = 0;
-  let srsName = '';
-
-  function visit(node: TNode | string): void {
-    if (typeof node === 'string') {
-      return;
-    }
-    const { tagName, attributes, children } = node;
-    srsName = attributes.srsName ?? srsName;
-    switch (tagName.slice(tagName.indexOf(':') + 1)) {
-      case 'nationalCadastralReference':
-        reference = children.join('');
-        return;
-      case 'areaValue':
-        areaM2 = Number(children[0]) || 0;
-        return;
-      case 'posList':
-        outline.at(-1)?.push(readRing(children.join(''), projectionFor(srsName)));
-        return;
-      case 'exterior':
-        outline.push([]);
-    }
-    children.forEach(visit);
+/** Appends the rings under `node` to `outline`. Each exterior ring starts a new polygon. */
+function appendRings(outline: Outline, node: TNode | string | undefined, inheritedSrsName = '') {
+  if (typeof node !== 'object') {
+    return;
   }
-  parseXml(xml).forEach(visit);
+  const { tagName, attributes, children } = node;
+  const srsName = attributes.srsName ?? inheritedSrsName;
+  if (tagName.endsWith('posList')) {
+    outline.at(-1)?.push(readRing(children.join(''), projectionFor(srsName)));
+  } else if (tagName.endsWith('exterior')) {
+    outline.push([]);
+  }
+  children.forEach(child => appendRings(outline, child, srsName));
+}
 
+/** Parses three elements of `xml` only: half of a feature is unused dates and identifiers. */
+function readParcel(xml: string): Parcel {
+  const reference = parseFirstElement(xml, REFERENCE_START_TAG)?.children.join('');
+  const areaM2 = Number(parseFirstElement(xml, AREA_START_TAG)?.children[0]) || 0;
+  const outline: Outline = [];
+  appendRings(outline, parseFirstElement(xml, GEOMETRY_START_TAG));
   const bounds = boundsOf(outline.flat());
   const span = Math.max(bounds[2] - bounds[0], bounds[3] - bounds[1]);
   if (

@@ -3,11 +3,12 @@ import type { Pacer } from '../../src/lib/pacer';
 import type { Parcel } from '../../src/lib/parcel';
 import { latin1 } from '../http';
 import { readFeature } from './gmlFeature';
+import { createStartTagPattern } from './xml';
 
 const LARGEST_FEATURE_BYTES = 20e6;
-const SLICE_BYTES = 16_384;
-const OPENING = /<(?:\w+:)?CadastralParcel[\s>]/;
-const CLOSING = /<\/(?:\w+:)?CadastralParcel>/;
+const SLICE_BYTES = 8192;
+const PARCEL_START_TAG = createStartTagPattern('CadastralParcel');
+const PARCEL_END_TAG = /<\/(?:\w+:)?CadastralParcel>/;
 const END_OF_DOCUMENT = /<\/(?:\w+:)?FeatureCollection>/;
 const LONGEST_TAG = 64;
 
@@ -23,10 +24,9 @@ export function createGmlStream(
   function take(text: string): Parcel[] {
     const parcels: Parcel[] = [];
     let rest = overlap + text;
-    for (let closing = CLOSING.exec(rest); closing; closing = CLOSING.exec(rest)) {
+    for (let closing = PARCEL_END_TAG.exec(rest); closing; closing = PARCEL_END_TAG.exec(rest)) {
       const end = closing.index + closing[0].length;
-      const member = unfinished + rest.slice(0, end);
-      const parcel = readFeature(member.slice(member.search(OPENING)));
+      const parcel = readFeature(unfinished + rest.slice(0, end));
       if (parcel) {
         parcels.push(parcel);
       }
@@ -54,6 +54,6 @@ export function createGmlStream(
 
     /** The header's count is unreliable, so only the closing tag proves a document whole. */
     isComplete: () =>
-      END_OF_DOCUMENT.test(unfinished + overlap) && !OPENING.test(unfinished + overlap),
+      END_OF_DOCUMENT.test(unfinished + overlap) && !PARCEL_START_TAG.test(unfinished + overlap),
   };
 }

@@ -3,10 +3,24 @@ import { parse, type TNode } from 'txml/txml';
 type Nodes = (TNode | string)[];
 
 // txml would otherwise treat <link> as HTML does.
-const AS_XML = { selfClosingTags: [] };
+const selfClosingTags: string[] = [];
 
-export const parseXml = (text: string, options?: { decodeEntities: boolean }): Nodes =>
-  parse(text, options ? { ...AS_XML, ...options } : AS_XML);
+export const parseXml = (text: string): Nodes =>
+  parse(text, { selfClosingTags, decodeEntities: true });
+
+/** Parses the first element of `xml` whose start tag matches `startTagPattern`, and no other. */
+export function parseFirstElement(xml: string, startTagPattern: RegExp): TNode | undefined {
+  const startIndex = xml.search(startTagPattern);
+  if (startIndex < 0) {
+    return undefined;
+  }
+  // With `parseNode`, txml returns one node, though its types declare an array.
+  return parse(xml, { selfClosingTags, pos: startIndex, parseNode: true }) as unknown as TNode;
+}
+
+/** Matches the start tag of `localName` under any namespace prefix. */
+export const createStartTagPattern = (localName: string) =>
+  new RegExp(`<(?:\\w+:)?${localName}[\\s>]`);
 
 /** The outermost elements with this name, under any prefix. */
 export function findAll(

@@ -73,7 +73,29 @@ export async function openParcelFile(databases: Databases, name: string) {
     database,
     insertions,
     isEmpty: () => lastId === 0,
-    add: (parcels: Parcel[]) => database.batch(insertions(parcels)),
+    /**
+     * Inserts each batch that `produceBatches` passes to `insertBatch`. A partial import is
+     * discarded, so the file is synced to disk only once, after the last batch.
+     */
+    async importBatches(
+      produceBatches: (insertBatch: (parcels: Parcel[]) => Promise<void>) => Promise<void>,
+    ): Promise<void> {
+      await database.query('PRAGMA synchronous = OFF');
+      // SQLite runs on a worker thread, so one batch is written while the next is parsed.
+      let pendingWrite = Promise.resolve();
+      await produceBatches(async parcels => {
+        await pendingWrite;
+        pendingWrite = database.batch(insertions(parcels));
+        // Marks the rejection as handled; the next `await pendingWrite` still throws it.
+        pendingWrite.catch(() => {});
+      });
+      await pendingWrite;
+      await database.query('PRAGMA synchronous = FULL');
+      // Rewriting the version is a commit, which syncs the whole file.
+      await database.batch([[`PRAGMA user_version = ${PARCEL_MIGRATIONS.length}`]]);
+      // Some Android versions enable write-ahead logging by default.
+      await database.query('PRAGMA wal_checkpoint');
+    },
 
     async entriesIn(cell: number, [west, south, east, north]: Bounds): Promise<ParcelEntry[]> {
       const rows = await database.query<EntryRow>(

@@ -2,7 +2,7 @@ import { Failure } from '../lib/failure';
 import type { Bounds } from '../lib/geo';
 import type { Database, Databases, SqlValue, Statement } from '../ports/database';
 
-const MOST_PARAMETERS = 999;
+const MAX_PARAMETER_COUNT = 999;
 
 /** Migration n is at index n - 1. Released ones never change; new ones go on the end. */
 export type Migrations = string[][];
@@ -23,17 +23,18 @@ export const boundsFrom = (row: BoundsColumns): Bounds => [
 
 export const placeholders = (count: number) => Array(count).fill('?').join();
 
-/** `into` is the statement up to VALUES. */
-export function insertRows(into: string, rows: SqlValue[][]): Statement[] {
-  const columns = rows[0]?.length ?? 1;
-  const rowsEach = Math.floor(MOST_PARAMETERS / columns);
+/** `insertClause` is the statement up to VALUES. */
+export function insertRows(insertClause: string, rows: SqlValue[][]): Statement[] {
+  const columnCount = rows[0]?.length ?? 1;
+  const chunkSize = Math.floor(MAX_PARAMETER_COUNT / columnCount);
   const statements: Statement[] = [];
-  for (let at = 0; at < rows.length; at += rowsEach) {
-    const some = rows.slice(at, at + rowsEach);
-    const values = Array(some.length)
-      .fill(`(${placeholders(columns)})`)
+  for (let offset = 0; offset < rows.length; offset += chunkSize) {
+    const chunk = rows.slice(offset, offset + chunkSize);
+    const values = Array(chunk.length)
+      .fill(`(${placeholders(columnCount)})`)
       .join();
-    statements.push([`${into} VALUES ${values}`, some.flat()]);
+    // `concat` is faster than `flat`, and this runs for every imported parcel.
+    statements.push([`${insertClause} VALUES ${values}`, ([] as SqlValue[]).concat(...chunk)]);
   }
   return statements;
 }

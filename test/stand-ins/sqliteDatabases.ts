@@ -33,6 +33,9 @@ export function createSqliteDatabases(folder: string, { durable = false } = {}):
 
       return {
         async query<Row>(sql: string, parameters: unknown[] = []) {
+          if (sql.startsWith('PRAGMA ')) {
+            return sqlite.pragma(sql.slice('PRAGMA '.length)) as Row[];
+          }
           // Android binds a query's parameters as text.
           const rows = prepare(sql, parameters).all(parameters.map(String)) as {
             geometry?: string;

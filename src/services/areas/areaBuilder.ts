@@ -49,14 +49,16 @@ export function createAreaBuilder({
     await areas.sweep();
     const file = await areas.openDraft(draft);
     attempt.onProgress('fetching', 0);
-    await cadastre.downloadParcels(municipality, {
-      ...attempt,
-      onSize: zipBytes => requireRoom(zipBytes * (1 + PARCEL_BYTES_PER_ZIP_BYTE)),
-      async onBatch(parcels) {
-        await requireRoom();
-        await file.add(parcels);
-      },
-    });
+    await file.importBatches(insertBatch =>
+      cadastre.downloadParcels(municipality, {
+        ...attempt,
+        onSize: zipBytes => requireRoom(zipBytes * (1 + PARCEL_BYTES_PER_ZIP_BYTE)),
+        async onBatch(parcels) {
+          await requireRoom();
+          await insertBatch(parcels);
+        },
+      }),
+    );
     await areas.update(id, () => ({ draftUpdated: municipality.updated }));
     return draft;
   }
