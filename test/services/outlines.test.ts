@@ -1,7 +1,8 @@
+import fc from 'fast-check';
 import { viewportOf } from '../../src/lib/camera';
 import { overlaps } from '../../src/lib/geo';
 import { at, HOME, numbered, patchwork } from '../support/land';
-import { signal } from '../support/scratch';
+import { SEEDED, signal } from '../support/scratch';
 import { fastForward, launchWorld } from '../support/world';
 
 const view = (x, y, zoom) =>
@@ -33,6 +34,20 @@ describe('over a dense download', () => {
     expect(referencesOf(after.shapes)).toEqual(referencesOf(inView(view(70, 0, 18))));
     const shared = after.shapes.find(shape => before.shapes.some(({ id }) => id === shape.id));
     expect(before.shapes).toContain(shared);
+  });
+
+  test('after any sequence of pans, the shapes match an uncached index query', async () => {
+    const offsetM = fc.integer({ min: -250, max: 250 });
+    await fc.assert(
+      fc.asyncProperty(offsetM, offsetM, fc.constantFrom(17.5, 18, 19), async (x, y, zoom) => {
+        const viewport = view(x, y, zoom);
+        const { shapes } = await world.shapesFor(viewport, signal);
+        const expectedEntries = await world.held.entriesIn(viewport.bounds);
+        expect(expectedEntries).not.toEqual([]);
+        expect(referencesOf(shapes)).toEqual(referencesOf(expectedEntries));
+      }),
+      SEEDED,
+    );
   });
 
   test('only cells that reach past the download are missing', async () => {

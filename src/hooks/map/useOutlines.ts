@@ -6,16 +6,17 @@ import { useApp } from '../../context/AppContext';
 import type { Viewport } from '../../lib/camera';
 import { createPacer } from '../../lib/pacer';
 
-/** Works something out for a view, again whenever the held outlines change. */
+/** Runs `compute` for `viewport`, and again whenever the stored outlines change. */
 function useViewQuery<T>(
   name: string,
   viewport: Viewport | null,
-  work: (view: Viewport, signal: AbortSignal) => Promise<T>,
+  compute: (viewport: Viewport, signal: AbortSignal) => Promise<T>,
+  isEnabled = true,
 ) {
   return useQuery({
     queryKey: [name, viewport, useStore(useApp().held.revision)],
-    queryFn: viewport ? ({ signal }) => work(viewport, signal) : skipToken,
-    enabled: useIsFocused() && viewport !== null,
+    queryFn: viewport ? ({ signal }) => compute(viewport, signal) : skipToken,
+    enabled: useIsFocused() && viewport !== null && isEnabled,
     placeholderData: keepPreviousData,
     structuralSharing: false,
     staleTime: Infinity,
@@ -27,8 +28,12 @@ function useViewQuery<T>(
 export function useOutlines(viewport: Viewport | null, mayFetch: boolean) {
   const { coverage, cells, shapesFor } = useApp();
   const drawn = useViewQuery('shapes', viewport, shapesFor);
-  const missing = useViewQuery('missingCells', viewport, ({ bounds }, signal) =>
-    coverage.missingCells(bounds, createPacer(signal)),
+  const missing = useViewQuery(
+    'missingCells',
+    viewport,
+    ({ bounds }, signal) => coverage.missingCells(bounds, createPacer(signal)),
+    // Runs after the shapes query, so that their time slices do not add up in one frame.
+    !drawn.isFetching,
   );
   const cellsFailed = useStore(cells.failed);
 

@@ -24,54 +24,67 @@ export interface ViewShapes {
 }
 
 const TOLERANCE_DP = 0.4;
-const MARGIN_SHARE = 0.3;
-const WORTH_CLIPPING_VERTICES = 150;
-/** From the finest drawing to the plainest. */
-const EFFORTS = [
-  { coarserBy: 0, clip: false },
-  { coarserBy: 0, clip: true },
-  { coarserBy: 1, clip: true },
-  { coarserBy: 2, clip: true },
+/** At this zoom and above, simplification removes too few vertices to be worth its cost. */
+const FULL_DETAIL_ZOOM = 18;
+const MARGIN_RATIO = 0.3;
+const MIN_VERTICES_TO_CLIP = 150;
+/** Tried in order, most detailed first, until the shapes fit `PARCEL_BUDGET`. */
+const DETAIL_LEVELS = [
+  { zoomReduction: 0, shouldClip: false },
+  { zoomReduction: 0, shouldClip: true },
+  { zoomReduction: 1, shouldClip: true },
+  { zoomReduction: 2, shouldClip: true },
 ];
 
 const fitsBudget = (shapes: ParcelShape[]) =>
   shapes.length <= PARCEL_BUDGET.shapes &&
   shapes.reduce((sum, shape) => sum + shape.vertices, 0) <= PARCEL_BUDGET.vertices;
 
-const clipped = (shapes: ParcelShape[], bounds: Bounds) =>
-  shapes.flatMap(shape =>
-    shape.vertices < WORTH_CLIPPING_VERTICES
-      ? shape
-      : clipOutline([shape.rings], bounds).map(rings => ({
-          ...shape,
-          id: `${shape.id} ${bounds.join()}`,
-          rings,
-          vertices: countVertices([rings]),
-        })),
-  );
+async function clipShapes(shapes: ParcelShape[], bounds: Bounds, pacer: Pacer) {
+  const clippedShapes: ParcelShape[] = [];
+  for (const shape of shapes) {
+    if (shape.vertices < MIN_VERTICES_TO_CLIP) {
+      clippedShapes.push(shape);
+      continue;
+    }
+    for (const rings of clipOutline([shape.rings], bounds)) {
+      clippedShapes.push({
+        ...shape,
+        id: `${shape.id} ${bounds.join()}`,
+        rings,
+        vertices: countVertices([rings]),
+      });
+    }
+    if (pacer.isDue()) {
+      await pacer.rest();
+    }
+  }
+  return clippedShapes;
+}
 
-/** Turns a view into what the map can afford to draw. */
+/** Returns a function that converts a viewport to shapes within `PARCEL_BUDGET`. */
 export function createViewShapes(held: HeldParcels) {
-  const simplified = new LRUCache<number, WeakMap<ParcelEntry, ParcelShape[]>>({
-    max: EFFORTS.length,
+  const shapeCachesByZoom = new LRUCache<number, WeakMap<ParcelEntry, ParcelShape[]>>({
+    max: DETAIL_LEVELS.length,
   });
-  const entriesInView = createEntryWindow(held, MARGIN_SHARE);
+  const getEntries = createEntryWindow(held, MARGIN_RATIO);
 
-  async function shapesOf(entries: ParcelEntry[], level: number, pacer: Pacer) {
-    const ready = simplified.get(level) ?? new WeakMap<ParcelEntry, ParcelShape[]>();
-    simplified.set(level, ready);
-    const missing = new Map(
-      entries.filter(entry => !ready.has(entry)).map(entry => [entry.key, entry]),
+  async function buildShapes(entries: ParcelEntry[], zoom: number, pacer: Pacer) {
+    const shapeCache = shapeCachesByZoom.get(zoom) ?? new WeakMap<ParcelEntry, ParcelShape[]>();
+    shapeCachesByZoom.set(zoom, shapeCache);
+    const uncachedByKey = new Map(
+      entries.filter(entry => !shapeCache.has(entry)).map(entry => [entry.key, entry]),
     );
-    for (const { key, reference, parcelClass, outline } of await held.read(
-      [...missing.values()],
-      pacer,
-    )) {
-      const pieces = simplifyOutline(outline, degreesPerDp(level) * TOLERANCE_DP);
-      ready.set(
-        missing.get(key) as ParcelEntry,
-        pieces.map((rings, piece) => ({
-          id: `${key}.${piece}@${level}`,
+    const parcels = await held.read([...uncachedByKey.values()], pacer);
+    for (const { key, reference, parcelClass, outline } of parcels) {
+      const polygons =
+        zoom >= FULL_DETAIL_ZOOM
+          ? outline
+          : simplifyOutline(outline, degreesPerDp(zoom) * TOLERANCE_DP);
+      shapeCache.set(
+        uncachedByKey.get(key) as ParcelEntry,
+        polygons.map((rings, index) => ({
+          id: `${key}.${index}@${zoom}`,
           reference,
           parcelClass,
           rings,
@@ -82,39 +95,46 @@ export function createViewShapes(held: HeldParcels) {
         await pacer.rest();
       }
     }
-    return entries.flatMap(entry => ready.get(entry) ?? []);
+    return entries.flatMap(entry => shapeCache.get(entry) ?? []);
   }
 
-  const withRecordedUse = (shape: ParcelShape) =>
+  const applyLandUse = (shape: ParcelShape) =>
     held.landUseOf(shape.reference)
       ? { ...shape, parcelClass: held.verdictFor(shape.reference).shown }
       : shape;
 
-  return async function shapesFor(
-    { bounds, zoom }: Viewport,
+  /** Returns null when `entries` exceed `PARCEL_BUDGET` at every detail level. */
+  async function fitToBudget(entries: ParcelEntry[], { bounds, zoom }: Viewport, pacer: Pacer) {
+    if (entries.length > PARCEL_BUDGET.shapes) {
+      return null;
+    }
+    const detailZoom = Math.min(FULL_DETAIL_ZOOM, Math.round(zoom));
+    for (const { zoomReduction, shouldClip } of DETAIL_LEVELS) {
+      let shapes = await buildShapes(entries, detailZoom - zoomReduction, pacer);
+      if (shouldClip) {
+        shapes = await clipShapes(shapes, widen(bounds, MARGIN_RATIO), pacer);
+      }
+      if (fitsBudget(shapes)) {
+        return shapes.map(applyLandUse);
+      }
+    }
+    return null;
+  }
+
+  return async function getViewShapes(
+    viewport: Viewport,
     signal: AbortSignal,
   ): Promise<ViewShapes> {
     const pacer = createPacer(signal);
-
-    async function afford(entries: ParcelEntry[]) {
-      for (const { coarserBy, clip } of entries.length <= PARCEL_BUDGET.shapes ? EFFORTS : []) {
-        const whole = await shapesOf(entries, Math.round(zoom) - coarserBy, pacer);
-        const shapes = clip ? clipped(whole, widen(bounds, MARGIN_SHARE)) : whole;
-        if (fitsBudget(shapes)) {
-          return shapes.map(withRecordedUse);
-        }
-      }
-      return null;
+    const entries = await getEntries(viewport.bounds, pacer);
+    const allShapes = await fitToBudget(entries, viewport, pacer);
+    if (allShapes) {
+      return { shapes: allShapes, leftOut: 'nothing' };
     }
-
-    const entries = await entriesInView(bounds, pacer);
-    const all = await afford(entries);
-    if (all) {
-      return { shapes: all, leftOut: 'nothing' };
-    }
-    const network = await afford(entries.filter(entry => isPublic(entry.parcelClass)));
-    return network
-      ? { shapes: network, leftOut: 'private' }
+    const publicEntries = entries.filter(entry => isPublic(entry.parcelClass));
+    const publicShapes = await fitToBudget(publicEntries, viewport, pacer);
+    return publicShapes
+      ? { shapes: publicShapes, leftOut: 'private' }
       : { shapes: [], leftOut: 'everything' };
   };
 }
