@@ -82,10 +82,12 @@ body > div:not(:empty) {
   box-shadow: 0 1px 4px #0008;
 }
 
-/* Without a GPU, Chromium crops the wrong end of a canvas that something opaque half covers. */
+/*
+ * Chromium's software compositor crops the wrong edge of a partly occluded WebGL canvas.
+ * A rotation, however small, disables that occlusion culling.
+ */
 .maplibregl-canvas {
-  will-change: filter;
-  filter: opacity(0.999);
+  rotate: 0.001deg;
 }
 
 .maplibregl-marker {
