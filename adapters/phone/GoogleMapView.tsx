@@ -66,6 +66,8 @@ export function GoogleMapView({
       initialCamera={{ center: { latitude, longitude }, zoom, heading, pitch: 0 }}
       minZoomLevel={MIN_ZOOM}
       maxZoomLevel={MAX_ZOOM}
+      // The scene's colours assume a light background where tiles are missing.
+      userInterfaceStyle="light"
       rotateEnabled={false}
       pitchEnabled={false}
       showsCompass={false}

@@ -64,7 +64,12 @@ export function FieldScreen({ navigation }: StackProps<'Field'>) {
         onPan={following.suspend}
         onPress={point => lookup.askAt(point, map.camera?.zoom ?? POINT_ZOOM)}
       />
-      <MapChrome top={top} bottom={covered} showsParcels={land.showsParcels}>
+      <MapChrome
+        top={top}
+        bottom={covered}
+        baseLayers={land.baseLayers}
+        showsParcels={land.showsParcels}
+      >
         {!lookup.state && (
           <>
             <FieldBanner

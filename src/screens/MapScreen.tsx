@@ -112,7 +112,12 @@ export function MapScreen({ navigation, route }: TabProps<'Map'>) {
           setPin(point);
         }}
       />
-      <MapChrome top={top} bottom={covered} showsParcels={land.showsParcels}>
+      <MapChrome
+        top={top}
+        bottom={covered}
+        baseLayers={land.baseLayers}
+        showsParcels={land.showsParcels}
+      >
         <HomeControls
           room={map.size.height - top - covered}
           isUnderSheet={covered > 0}

@@ -1,4 +1,3 @@
-import type { BaseLayer } from '../lib/settings';
 import type { Ground } from '../lib/track';
 
 const GREY = { map: '#9CA3AF', deep: '#57606A' };
@@ -19,11 +18,10 @@ export const CLASS_COLOURS: Record<Ground, { map: string; deep: string }> = {
 /** The base maps are light in both themes, so what is drawn on them does not follow the theme. */
 export const MAP_INK = { pin: '#00707A', trail: '#04222B', user: '#1D4ED8', casing: '#FFFFFF' };
 
-export const BOUNDARY_COLOURS: Record<BaseLayer, string> = {
-  ortho: '#FFFFFF',
-  street: '#2B3137',
-  topo: '#2B3137',
-};
+/** Visible where no tile is drawn. Light in both themes, like the native map's own background. */
+export const MAP_BACKGROUND_COLOUR = '#EFECE5';
+
+export const BOUNDARY_COLOURS = { onImagery: '#FFFFFF', onLightBackground: '#2B3137' };
 
 export function withAlpha(hex: string, alpha: number): string {
   const channels = [1, 3, 5].map(at => parseInt(hex.slice(at, at + 2), 16));

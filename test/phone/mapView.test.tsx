@@ -72,6 +72,10 @@ describe.each(['android', 'ios'])('on %s', platform => {
     render(<GoogleMapView {...props} />);
   });
 
+  test('the map background is light, whatever the system theme', () => {
+    expect(propsOf('MapView')[0].userInterfaceStyle).toBe('light');
+  });
+
   test('Google’s base map gives way to the scene, stacked in order', async () => {
     expect(propsOf('MapView')).toMatchObject([
       {

@@ -62,13 +62,13 @@ test('the old overlay stays until the next; an error is not drawn, and downloads
 
   await move(map, at(0, 0), 15);
   const { overlay } = map.front.scene;
-  expect([overlay.opacity, boundary()]).toEqual([0.7, 'rgba(255,255,255,0)']);
+  expect([overlay.opacity, boundary()]).toEqual([0.7, 'rgba(43,49,55,0)']);
 
   world.intercept = () => new Response('<ServiceExceptionReport/>');
   await move(map, at(50, 0), 15);
   expect(map.front.scene.overlay).toEqual(overlay);
   await pause(2000);
-  expect([map.front.scene.overlay, boundary()]).toEqual([null, 'rgba(255,255,255,0.7)']);
+  expect([map.front.scene.overlay, boundary()]).toEqual([null, 'rgba(43,49,55,0.7)']);
 });
 
 test('the map says when colours are loading or have failed', async () => {
@@ -97,6 +97,17 @@ test('a crowded view stays within the shape budget, and says what it left out', 
   expect(map.front.scene.parcels).toHaveLength(6);
   expect(countVertices(map.front.scene.parcels.map(shape => shape.rings))).toBeLessThan(20_000);
   expect(screen.getByText('Zoom in to see private plots')).toBeTruthy();
+});
+
+test('a dense, partly downloaded viewport shows a single zoom hint', async () => {
+  const world = await launchWorld([patchwork(60, 25)]);
+  await fastForward(world.download());
+  world.intercept = url => (OVERLAY.test(url) ? picture() : undefined);
+  const map = await renderApp(world);
+  await move(map, at(0, 0), 15);
+  expect(screen.getByText(/^Zoom in/)).toHaveTextContent(
+    'Zoom in to see private plots and colour the rest',
+  );
 });
 
 test('the sheet copies in the chosen format and opens the office; back closes it', async () => {

@@ -7,6 +7,7 @@ const ICONS: Record<LandHint, Icon | null> = {
   zoomForParcels: ZoomInIcon,
   zoomForColours: ZoomInIcon,
   zoomForPrivate: ZoomInIcon,
+  zoomForPrivateAndRest: ZoomInIcon,
   zoomForTheRest: ZoomInIcon,
   loadingColours: null,
   coloursFailed: TriangleAlertIcon,

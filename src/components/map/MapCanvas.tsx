@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useApp } from '../../context/AppContext';
 import type { MapCamera } from '../../hooks/map/useMapCamera';
 import type { MapScene, MapViewProps } from '../../ports/mapView';
-import { themed } from '../../styles/theme';
+import { MAP_BACKGROUND_COLOUR } from '../../styles/mapColours';
 
 const BARE_SCENE: MapScene = {
   tiles: [],
@@ -27,7 +27,7 @@ export function MapCanvas({ map, scene, ...rest }: Props) {
     <View
       testID={isFocused ? 'map' : undefined}
       collapsable={false}
-      style={useStyles().canvas}
+      style={styles.canvas}
       onLayout={event => map.measured(event.nativeEvent.layout)}
     >
       {map.initial && (
@@ -43,6 +43,6 @@ export function MapCanvas({ map, scene, ...rest }: Props) {
   );
 }
 
-const useStyles = themed(theme => ({
-  canvas: { position: 'absolute', inset: 0, backgroundColor: theme.outline },
-}));
+const styles = StyleSheet.create({
+  canvas: { position: 'absolute', inset: 0, backgroundColor: MAP_BACKGROUND_COLOUR },
+});

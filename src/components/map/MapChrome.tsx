@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSetting } from '../../hooks/useSettings';
+import type { BaseLayer } from '../../lib/settings';
 import { withAlpha } from '../../styles/mapColours';
 import { space, themed } from '../../styles/theme';
 import { Label } from '../common/Label';
@@ -10,15 +10,16 @@ interface Props {
   top: number;
   /** The height of the sheet or the home bar. */
   bottom: number;
+  baseLayers: BaseLayer[];
   showsParcels: boolean;
   children?: ReactNode;
 }
 
 /** Lays controls over the map in one column, so that none can overlap another or the credit. */
-export function MapChrome({ top, bottom, showsParcels, children }: Props) {
+export function MapChrome({ top, bottom, baseLayers, showsParcels, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const credit = t(`map.credits.${useSetting('baseLayer')}`);
+  const credit = baseLayers.map(layer => t(`map.credits.${layer}`)).join(' · ');
   return (
     <View style={[styles.chrome, { top, bottom }]}>
       <View style={styles.controls}>{children}</View>

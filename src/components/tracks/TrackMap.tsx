@@ -25,7 +25,7 @@ export function TrackMap({ name, points }: { name: string; points: TrackPoint[] 
   const map = useMapCamera(size =>
     end ? cameraFitting(boundsOf(drawn), { ...size, top: 24, bottom: 16 }) : lastView(size),
   );
-  const tiles = useBaseTiles(map.viewport);
+  const { tiles, baseLayers } = useBaseTiles(map.viewport);
   const lines = useTrackLines(stretches, map.viewport);
   return (
     <View style={layout.fill}>
@@ -34,7 +34,7 @@ export function TrackMap({ name, points }: { name: string; points: TrackPoint[] 
         label={name}
         scene={{ tiles, lines, pin: end ? { point: toLatLon(end), colour: MAP_INK.pin } : null }}
       />
-      <MapChrome top={0} bottom={0} showsParcels={false} />
+      <MapChrome top={0} bottom={0} baseLayers={baseLayers} showsParcels={false} />
     </View>
   );
 }

@@ -2,28 +2,30 @@ import type { Fix } from '../../lib/fix';
 import type { Position } from '../../lib/geo';
 import type { Outline } from '../../lib/outline';
 import { isPublic, type ParcelClass } from '../../lib/parcelClass';
-import type { BaseLayer } from '../../lib/settings';
 import type { MapLine, MapScene, MapShape } from '../../ports/mapView';
 import type { ParcelShape } from '../../services/parcels/viewShapes';
 import { BOUNDARY_COLOURS, CLASS_COLOURS, MAP_INK, withAlpha } from '../../styles/mapColours';
 
 interface ParcelPaint {
   colouring: boolean;
-  baseLayer: BaseLayer;
+  isCoveredByImagery: boolean;
   boundaryOpacity: number;
 }
 
 /** A 3 m track is 2 dp wide at zoom 16; it is the stroke that makes it visible. */
 const PUBLIC_STROKE_DP = 2.5;
+const PRIVATE_FILL_OPACITY = 0.14;
 
 export function paintParcels(
   shapes: ParcelShape[],
-  { colouring, baseLayer, boundaryOpacity }: ParcelPaint,
+  { colouring, isCoveredByImagery, boundaryOpacity }: ParcelPaint,
 ): MapShape[] {
-  const boundary = withAlpha(BOUNDARY_COLOURS[baseLayer], boundaryOpacity);
-  const wash = baseLayer === 'ortho' ? 0.18 : 0.1;
+  // Remote tiles can fail to load, and white lines are invisible on the map background.
+  const boundaryColour = isCoveredByImagery
+    ? BOUNDARY_COLOURS.onImagery
+    : BOUNDARY_COLOURS.onLightBackground;
 
-  function paintFor(parcelClass: ParcelClass) {
+  function createStyle(parcelClass: ParcelClass) {
     const colour = CLASS_COLOURS[parcelClass].map;
     return colouring && isPublic(parcelClass)
       ? {
@@ -33,18 +35,18 @@ export function paintParcels(
           raised: true,
         }
       : {
-          fill: withAlpha(colour, colouring ? wash : 0),
-          stroke: boundary,
+          fill: withAlpha(colour, colouring ? PRIVATE_FILL_OPACITY : 0),
+          stroke: withAlpha(boundaryColour, boundaryOpacity),
           strokeWidth: 1,
           raised: false,
         };
   }
 
-  const paints: Partial<Record<ParcelClass, ReturnType<typeof paintFor>>> = {};
+  const stylesByClass: Partial<Record<ParcelClass, ReturnType<typeof createStyle>>> = {};
   return shapes.map(({ id, rings, parcelClass }) => ({
     id,
     rings,
-    ...(paints[parcelClass] ??= paintFor(parcelClass)),
+    ...(stylesByClass[parcelClass] ??= createStyle(parcelClass)),
   }));
 }
 

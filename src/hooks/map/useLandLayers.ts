@@ -16,6 +16,7 @@ export type LandHint =
   | 'zoomForColours'
   | 'zoomForTheRest'
   | 'zoomForPrivate'
+  | 'zoomForPrivateAndRest'
   | 'loadingColours'
   | 'coloursFailed'
   | 'overlayFailed'
@@ -24,13 +25,12 @@ export type LandHint =
 /** Without `overlaySize` no picture is asked for, so the exact view is never sent. */
 export function useLandLayers(viewport: Viewport | null, overlaySize: Size | null) {
   const isOnline = useIsOnline();
-  const baseLayer = useSetting('baseLayer');
   const colouring = useSetting('classColouring');
   const overlayOn = useSetting('overlayOn');
   const opacity = useSetting('overlayOpacity') / 100;
 
   const close = viewport && viewport.zoom >= PARCEL_ZOOM ? viewport : null;
-  const tiles = useBaseTiles(viewport);
+  const { tiles, baseLayers, isCoveredByImagery } = useBaseTiles(viewport);
   const picture = useOverlay(overlayOn && isOnline ? close : null, overlaySize);
   const { overlay } = picture;
 
@@ -46,14 +46,14 @@ export function useLandLayers(viewport: Viewport | null, overlaySize: Size | nul
     () =>
       paintParcels(shapes ?? [], {
         colouring,
-        baseLayer,
+        isCoveredByImagery,
         boundaryOpacity: boundaries ? opacity : 0,
       }),
-    [shapes, colouring, baseLayer, boundaries, opacity],
+    [shapes, colouring, isCoveredByImagery, boundaries, opacity],
   );
 
-  /** Uncoloured land must never read as an answer. */
-  function whyUncoloured(): LandHint | false {
+  /** Returns the reason that part of the viewport has no class colour, or false. */
+  function getCoverageHint(): LandHint | false {
     if (outlines.hasFailed) {
       return 'coloursFailed';
     }
@@ -69,16 +69,26 @@ export function useLandLayers(viewport: Viewport | null, overlaySize: Size | nul
     return parcels.length > 0 ? 'zoomForTheRest' : 'zoomForColours';
   }
 
-  const isTooFar =
-    (viewport !== null && !close && (overlayOn || colouring)) || leftOut === 'everything';
-  const hints: (LandHint | false)[] = isTooFar
-    ? ['zoomForParcels']
-    : [whyUncoloured(), leftOut === 'private' && 'zoomForPrivate'];
+  function getHints(): LandHint[] {
+    const isBelowParcelZoom = viewport !== null && !close;
+    if ((isBelowParcelZoom && (overlayOn || colouring)) || leftOut === 'everything') {
+      return ['zoomForParcels'];
+    }
+    const coverageHint = getCoverageHint();
+    const hints = coverageHint ? [coverageHint] : [];
+    if (leftOut !== 'private') {
+      return hints;
+    }
+    return coverageHint === 'zoomForTheRest'
+      ? ['zoomForPrivateAndRest']
+      : [...hints, 'zoomForPrivate'];
+  }
 
   return {
     layers: { tiles, overlay, parcels },
     showsParcels: overlay !== null || parcels.length > 0,
-    hints: hints.filter(hint => hint !== false),
+    baseLayers,
+    hints: getHints(),
     retry() {
       outlines.retry();
       if (picture.hasFailed) {

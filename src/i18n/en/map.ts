@@ -9,6 +9,7 @@ export const map = {
     zoomForColours: 'Zoom in to see class colours',
     zoomForTheRest: 'Zoom in to colour the rest',
     zoomForPrivate: 'Zoom in to see private plots',
+    zoomForPrivateAndRest: 'Zoom in to see private plots and colour the rest',
     loadingColours: 'Loading class colours…',
     coloursFailed: 'Some colours failed to load',
     overlayFailed: 'Boundaries failed to load',

@@ -9,6 +9,7 @@ export const map = {
     zoomForColours: 'Acércate para ver los colores',
     zoomForTheRest: 'Acércate para colorear el resto',
     zoomForPrivate: 'Acércate para ver las fincas privadas',
+    zoomForPrivateAndRest: 'Acércate para ver las fincas privadas y colorear el resto',
     loadingColours: 'Cargando los colores…',
     coloursFailed: 'Faltan colores por cargar',
     overlayFailed: 'No se han cargado los linderos',
