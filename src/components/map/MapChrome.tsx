@@ -21,7 +21,8 @@ export function MapChrome({ top, bottom, baseLayers, showsParcels, children }: P
   const styles = useStyles();
   const credit = baseLayers.map(layer => t(`map.credits.${layer}`)).join(' · ');
   return (
-    <View style={[styles.chrome, { top, bottom }]}>
+    <View style={[styles.chrome, { bottom }]}>
+      <View style={[styles.statusBarBackground, { height: top }]} />
       <View style={styles.controls}>{children}</View>
       <View style={styles.foot}>
         <Label variant="fine" maxFontSizeMultiplier={1.2} style={styles.credit}>
@@ -33,7 +34,9 @@ export function MapChrome({ top, bottom, baseLayers, showsParcels, children }: P
 }
 
 const useStyles = themed(theme => ({
-  chrome: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  chrome: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  // The status bar icons follow the theme and the map does not, so they need their own contrast.
+  statusBarBackground: { backgroundColor: withAlpha(theme.background, 0.7), pointerEvents: 'none' },
   controls: {
     flex: 1,
     padding: space.gutter,
