@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { BaseLayer } from '../../lib/settings';
 import { withAlpha } from '../../styles/mapColours';
 import { space, themed } from '../../styles/theme';
-import { Label } from '../common/Label';
+import { FontScaleLimit, Label } from '../common/Label';
 
 interface Props {
   top: number;
@@ -23,7 +23,9 @@ export function MapChrome({ top, bottom, baseLayers, showsParcels, children }: P
   return (
     <View style={[styles.chrome, { bottom }]}>
       <View style={[styles.statusBarBackground, { height: top }]} />
-      <View style={styles.controls}>{children}</View>
+      <View style={styles.controls}>
+        <FontScaleLimit>{children}</FontScaleLimit>
+      </View>
       <View style={styles.foot}>
         <Label variant="fine" maxFontSizeMultiplier={1.2} style={styles.credit}>
           {showsParcels ? `${credit} · D.\u00a0G.\u00a0del\u00a0Catastro` : credit}
