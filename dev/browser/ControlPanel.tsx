@@ -46,7 +46,7 @@ export function ControlPanel({ phone, isLive }: { phone: SimulatedPhone; isLive:
         ))}
         <label>
           <input type="checkbox" checked={isWalking} onChange={() => setWalking(!isWalking)} />{' '}
-          Simulated walk (gives a GPS fix)
+          Simulated GPS walk
         </label>
       </form>
     </details>

@@ -13,13 +13,16 @@ const readUnwrapped = (file: string) =>
     .filter(Boolean)
     .join('\n\n');
 
-function describePackage(folder: string) {
-  const { name, license, author } = JSON.parse(readFileSync(`${folder}/package.json`, 'utf8'));
-  const file = readdirSync(folder).find(each => /^licen[cs]e/i.test(each));
-  const text = file
-    ? readUnwrapped(`${folder}/${file}`)
-    : [license, author?.name ?? author].filter(Boolean).join(' © ');
-  return { name: String(name), licence: String(license ?? ''), text };
+function describePackage(directory: string) {
+  const { name, license, licenses, author } = JSON.parse(
+    readFileSync(`${directory}/package.json`, 'utf8'),
+  );
+  const licence = String(license ?? licenses?.[0]?.type ?? '');
+  const licenceFile = readdirSync(directory).find(fileName => /^licen[cs]e/i.test(fileName));
+  const text = licenceFile
+    ? readUnwrapped(`${directory}/${licenceFile}`)
+    : [licence, author?.name ?? author].filter(Boolean).join(' © ');
+  return { name: String(name), licence, text };
 }
 
 /** The font, and every package that has a file in the bundles. */
