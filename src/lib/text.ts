@@ -19,8 +19,11 @@ const MINOR_WORDS = new Set([
 /** Soft hyphens, zero-width spaces and direction marks ride along with pasted text. */
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
+// eslint-disable-next-line no-control-regex -- a NUL would truncate the text in native code
+const WHITESPACE_OR_CONTROL = /[\s\u0000-\u001f\u007f]+/g;
+
 export const tidy = (text: string) =>
-  text.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim().normalize('NFC');
+  text.replace(INVISIBLE, '').replace(WHITESPACE_OR_CONTROL, ' ').trim().normalize('NFC');
 
 /** For comparing: no accents, case or punctuation. */
 export const fold = (text: string) =>

@@ -175,3 +175,10 @@ test('no text throws, or gives a point outside Spain', () => {
     { ...SEEDED, numRuns: 3000 },
   );
 });
+
+test('control characters in pasted text are ignored', () => {
+  expect(readSearchInput('\u000205127A00509012\u0000')).toEqual({
+    kind: 'reference',
+    reference: '05127A00509012',
+  });
+});

@@ -163,5 +163,3 @@ export function createLookup({ cadastre, device, local }: Dependencies) {
     },
   };
 }
-
-export type Lookup = ReturnType<typeof createLookup>;
