@@ -26,7 +26,7 @@ runWithPreview(DEVICE_SCALE_FACTOR, async page => {
   await app.preview('moveMap', SAMPLE_VIEW);
   await saveScreenshot(page, 'map');
 
-  await app.tap(insideParcel(9075), 16.5);
+  await app.tap(insideParcel(9012), 16.5);
   await saveScreenshot(page, 'parcel');
   await app.button('Close').click();
 
