@@ -90,6 +90,11 @@ body > div:not(:empty) {
   rotate: 0.001deg;
 }
 
+/* Unlike a phone, a browser scrolls a sheet's container to reveal a control during its animation. */
+#phone [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
 .maplibregl-marker {
   pointer-events: none;
 }
