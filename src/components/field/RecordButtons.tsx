@@ -68,7 +68,7 @@ export function RecordButtons({ track, onSaved }: { track: OpenTrack | null; onS
             label={t('field.start')}
             onPress={record}
           />
-          <Label variant="fine" maxFontSizeMultiplier={1.3} quiet centred>
+          <Label variant="fine" quiet centred>
             {t('field.foregroundOnly')}
           </Label>
         </>

@@ -18,9 +18,7 @@ export function LegendChip({ onPress }: { onPress(): void }) {
           <View key={name} style={[styles.dot, { backgroundColor: CLASS_COLOURS[name].map }]} />
         ))}
       </View>
-      <Label variant="button" maxFontSizeMultiplier={1.3}>
-        {t('map.legend')}
-      </Label>
+      <Label variant="button">{t('map.legend')}</Label>
     </Touchable>
   );
 }

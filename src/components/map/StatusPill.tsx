@@ -23,7 +23,7 @@ export function StatusPill({ icon: Glyph, text, isWarning, action }: Props) {
       style={[layout.row, styles.pill, isWarning && styles.warning, !action && styles.untouchable]}
     >
       <View>{Glyph ? <Glyph size={16} color={ink} /> : <Spinner />}</View>
-      <Label variant="smallStrong" colour={ink} maxFontSizeMultiplier={1.3} style={styles.text}>
+      <Label variant="smallStrong" colour={ink} style={styles.text}>
         {text}
       </Label>
       {action && (
